@@ -1,0 +1,41 @@
+import { View } from "react-native";
+
+import type { DisplayCoordinate } from "@/drill/coordinate";
+import { formatCoordinateParts, formatCounts } from "@/drill/format";
+import { formatLabel } from "@/drill/label";
+import type { SetEntry } from "@/drill/set";
+import { useSettings } from "@/state/use-store";
+import { Text } from "@/ui/text";
+
+export const SET_ROW_HEIGHT = 47;
+
+/** The short form of `coordinate`, with its side highlighted. The parent must be a `Text`. */
+export function ShortCoordinate({ coordinate }: { readonly coordinate: DisplayCoordinate }) {
+  const names = useSettings();
+  const { side, sideToSide, frontToBack } = formatCoordinateParts(coordinate, names, "short");
+  return (
+    <>
+      {side ? <Text variant="strongSpan" color="accent">{`${side} `}</Text> : null}
+      {`${sideToSide} · ${frontToBack}`}
+    </>
+  );
+}
+
+/** Renders `4a · 8 cts · S1 4 out 35 · 2 bhd FH` in columns that align across list rows. */
+export function SetLine({ set }: { readonly set: SetEntry }) {
+  return (
+    <View className="flex-row items-baseline">
+      <Text variant="name" className="min-w-7.5">
+        {formatLabel(set)}
+      </Text>
+      <Text color="muted">{" · "}</Text>
+      <Text color="muted" className="min-w-10 text-right">
+        {formatCounts(set.counts)}
+      </Text>
+      <Text color="muted">{" · "}</Text>
+      <Text variant="strong" className="flex-1">
+        <ShortCoordinate coordinate={set} />
+      </Text>
+    </View>
+  );
+}
