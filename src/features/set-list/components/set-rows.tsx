@@ -1,0 +1,52 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { View, useWindowDimensions } from "react-native";
+
+import { RouteDiagram } from "@/components/route-diagram";
+import { SET_ROW_HEIGHT } from "@/components/set-line";
+import { formatSongSummary } from "@/drill/format";
+import type { DrillSet } from "@/drill/set";
+import { useHasSetsReadError, useSettings } from "@/state/use-store";
+import { Text } from "@/ui/text";
+
+import { SetRow } from "./set-row";
+
+interface Props {
+  readonly songId: string;
+  readonly sets: readonly DrillSet[];
+}
+
+export function SetRows({ songId, sets }: Props) {
+  return (
+    <LegendList
+      data={sets}
+      keyExtractor={(set) => set.id}
+      renderItem={({ item, index }) => <SetRow set={item} index={index} />}
+      estimatedItemSize={SET_ROW_HEIGHT}
+      // A recycled row would keep the swipe state of its previous set.
+      recycleItems={false}
+      ListHeaderComponent={<RouteHeader songId={songId} sets={sets} />}
+      // Padding that lets the last row scroll above the Undo toast.
+      ListFooterComponent={<View className="h-16" />}
+    />
+  );
+}
+
+function RouteHeader({ songId, sets }: Props) {
+  const { hashType } = useSettings();
+  const maxWidth = useWindowDimensions().height * 0.66;
+  return (
+    <View className="border-b border-border px-3.5 pb-2">
+      <View className="w-full gap-1 self-center" style={{ maxWidth }}>
+        <RouteDiagram sets={sets} />
+        <Text variant="small" color="muted" className="px-0.5">
+          {formatSongSummary(sets, hashType)}
+          {useHasSetsReadError(songId) && (
+            <Text variant="span" color="danger">
+              {" · Some sets couldn't be read"}
+            </Text>
+          )}
+        </Text>
+      </View>
+    </View>
+  );
+}

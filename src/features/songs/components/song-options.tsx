@@ -1,0 +1,33 @@
+import { useState } from "react";
+
+import type { Song } from "@/drill/song";
+import { renameSong } from "@/state/edits";
+import { Dialog } from "@/ui/dialog";
+
+import { DeleteConfirmation } from "./delete-question";
+import { SongMenu } from "./song-menu";
+import { TitleForm } from "./title-form";
+
+interface Props {
+  readonly song: Song;
+  onClose(): void;
+}
+
+/** The menu and what it leads to share one dialog: iOS cannot open one while another closes. */
+export function SongOptions({ song, onClose }: Props) {
+  const [page, setPage] = useState<"menu" | "rename" | "delete">("menu");
+  const titles = { menu: song.title, rename: "Rename song", delete: `Delete “${song.title}”?` };
+  return (
+    <Dialog title={titles[page]} isSheet={page === "menu"} onClose={onClose}>
+      {page === "menu" && <SongMenu song={song} onNavigate={setPage} onClose={onClose} />}
+      {page === "rename" && (
+        <TitleForm
+          initialTitle={song.title}
+          createEdit={(title) => renameSong(song.id, title)}
+          onClose={onClose}
+        />
+      )}
+      {page === "delete" && <DeleteConfirmation songId={song.id} onClose={onClose} />}
+    </Dialog>
+  );
+}
