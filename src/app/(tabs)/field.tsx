@@ -1,0 +1,1 @@
+export { StepperScreen as default } from "@/features/stepper/stepper-screen";

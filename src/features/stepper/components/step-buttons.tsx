@@ -1,0 +1,42 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/ui/button";
+import { useKeyDown } from "@/ui/use-key-down";
+
+import { useMoveSelection } from "../use-move-selection";
+
+interface Props {
+  readonly hasPrevious: boolean;
+  readonly hasNext: boolean;
+}
+
+export const StepButtons = memo(function StepButtons({ hasPrevious, hasNext }: Props) {
+  const moveSelection = useMoveSelection();
+  useKeyDown((key) => {
+    if (key === "ArrowLeft") moveSelection(-1);
+    if (key === "ArrowRight") moveSelection(1);
+  });
+
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        label="Previous"
+        preset="soft"
+        icon={ChevronLeft}
+        disabled={!hasPrevious}
+        className="flex-3"
+        onPress={() => moveSelection(-1)}
+      />
+      <Button
+        label="Next"
+        trailingIcon={ChevronRight}
+        disabled={!hasNext}
+        className="flex-4"
+        onPress={() => moveSelection(1)}
+      />
+    </View>
+  );
+});
