@@ -1,0 +1,6 @@
+import { SongRoute } from "@/components/song-route";
+import { ExportScreen } from "@/features/export/export-screen";
+
+export default function ExportRoute() {
+  return <SongRoute screen={ExportScreen} />;
+}
