@@ -1,4 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
+import { memo } from "react";
 import { View, useWindowDimensions } from "react-native";
 
 import { RouteDiagram } from "@/components/route-diagram";
@@ -10,18 +11,21 @@ import { Text } from "@/ui/text";
 
 import { SetRow } from "./set-row";
 
+const ESTIMATED_HEADER_HEIGHT = 220;
+
 interface Props {
   readonly songId: string;
   readonly sets: readonly DrillSet[];
 }
 
-export function SetRows({ songId, sets }: Props) {
+export const SetRows = memo(function SetRows({ songId, sets }: Props) {
   return (
     <LegendList
       data={sets}
       keyExtractor={(set) => set.id}
       renderItem={({ item, index }) => <SetRow set={item} index={index} />}
       estimatedItemSize={SET_ROW_HEIGHT}
+      estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
       // A recycled row would keep the swipe state of its previous set.
       recycleItems={false}
       ListHeaderComponent={<RouteHeader songId={songId} sets={sets} />}
@@ -29,7 +33,7 @@ export function SetRows({ songId, sets }: Props) {
       ListFooterComponent={<View className="h-16" />}
     />
   );
-}
+});
 
 function RouteHeader({ songId, sets }: Props) {
   const { hashType } = useSettings();
