@@ -9,14 +9,24 @@ import { Text } from "@/ui/text";
 
 export const SET_ROW_HEIGHT = 47;
 
-/** The short form of `coordinate`, with its side highlighted. The parent must be a `Text`. */
-export function ShortCoordinate({ coordinate }: { readonly coordinate: DisplayCoordinate }) {
+interface ShortCoordinateProps {
+  readonly coordinate: DisplayCoordinate;
+  readonly variant: "span" | "strong";
+}
+
+/** The short form of `coordinate`, as one `Text` per axis so that a row can wrap between them. */
+export function ShortCoordinate({ coordinate, variant }: ShortCoordinateProps) {
   const names = useSettings();
   const { side, sideToSide, frontToBack } = formatCoordinateParts(coordinate, names, "short");
   return (
     <>
-      {side ? <Text variant="strongSpan" color="accent">{`${side} `}</Text> : null}
-      {`${sideToSide} · ${frontToBack}`}
+      <Text variant={variant} className="shrink">
+        {side ? <Text variant="strongSpan" color="accent">{`${side} `}</Text> : null}
+        {`${sideToSide} · `}
+      </Text>
+      <Text variant={variant} className="shrink">
+        {frontToBack}
+      </Text>
     </>
   );
 }
@@ -33,9 +43,9 @@ export function SetLine({ set }: { readonly set: SetEntry }) {
         {formatCounts(set.counts)}
       </Text>
       <Text color="muted">{" · "}</Text>
-      <Text variant="strong" className="flex-1">
-        <ShortCoordinate coordinate={set} />
-      </Text>
+      <View className="flex-1 flex-row flex-wrap">
+        <ShortCoordinate coordinate={set} variant="strong" />
+      </View>
     </View>
   );
 }

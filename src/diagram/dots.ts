@@ -36,7 +36,7 @@ export function layoutDots(markers: Partial<Markers>, camera: Camera, minRadius:
         radius = Math.max(radius, upperDot.radius + distance / 2 + NESTED_RING_GAP);
       }
     }
-    dots.push({ ...center, kind, label: marker.label, radius });
+    dots.push({ kind, label: marker.label, radius, ...center });
   }
   return dots;
 }
@@ -47,15 +47,15 @@ export function buildDotShapes({ kind, x, y, radius }: Omit<Dot, "label">): Circ
   switch (kind) {
     case "current":
       return [
-        { ...circle, role: "fieldFill", radius: radius + 1.25 },
-        { ...circle, role: "currentDot", radius, testID: "dot-current" },
+        { role: "fieldFill", ...circle, radius: radius + 1.25 },
+        { role: "currentDot", ...circle, radius, testID: "dot-current" },
       ];
     case "previous":
-      return [{ ...circle, role: "previousDot", radius: radius - 1.25, testID: "dot-previous" }];
+      return [{ role: "previousDot", ...circle, radius: radius - 1.25, testID: "dot-previous" }];
     case "next":
       return [
-        { ...circle, role: "nextRing", radius: radius - 1, testID: "dot-next" },
-        { ...circle, role: "nextCenter", radius: radius * 0.45 },
+        { role: "nextRing", ...circle, radius: radius - 1, testID: "dot-next" },
+        { role: "nextCenter", ...circle, radius: radius * 0.45 },
       ];
   }
 }

@@ -59,23 +59,24 @@ export function projectLineY(reference: Reference, hashType: HashType, camera: C
 
 /** Positions `text` against one of `edges`, at the `candidateYs` value with the least overlap. */
 function buildEdgeText(
+  role: TextShape["role"],
   text: string,
   edges: readonly ("start" | "end")[],
   candidateYs: readonly number[],
   { camera, layout, fontSize: maxFontSize }: LabelContext,
-): Omit<TextShape, "role"> {
+): TextShape {
   const fontSize = fitFontSize(text, maxFontSize, camera.width / 2 - EDGE_PADDING * 1.5);
-  const size = estimateTextSize(text, fontSize);
+  const { width, height } = estimateTextSize(text, fontSize);
   const edgeX = {
     start: camera.x + EDGE_PADDING,
-    end: camera.x + camera.width - EDGE_PADDING - size.width,
+    end: camera.x + camera.width - EDGE_PADDING - width,
   };
   const candidates = edges.flatMap((edge) =>
-    candidateYs.map((y) => ({ ...size, x: edgeX[edge], y: y - size.height / 2 })),
+    candidateYs.map((y) => ({ x: edgeX[edge], y: y - height / 2, width, height })),
   );
   const bounds = layout.allocateRect(candidates);
   const anchor = bounds.x === edgeX.start ? "start" : "end";
-  return { kind: "text", text, fontSize, bounds, anchor };
+  return { kind: "text", role, text, fontSize, bounds, anchor };
 }
 
 /** Builds `‹ Side 1` and `Side 2 ›`, which swap edges when the camera is flipped. */
@@ -88,14 +89,14 @@ export function buildSideNames(
   const leftText = `‹ ${getFieldPartName(isFlipped ? "S2" : "S1", names)}`;
   const rightText = `${getFieldPartName(isFlipped ? "S1" : "S2", names)} ›`;
   return [
-    { ...buildEdgeText(leftText, ["start"], candidateYs, context), role: "sideName" },
-    { ...buildEdgeText(rightText, ["end"], candidateYs, context), role: "sideName" },
+    buildEdgeText("sideName", leftText, ["start"], candidateYs, context),
+    buildEdgeText("sideName", rightText, ["end"], candidateYs, context),
   ];
 }
 
-/** Positions `name` just above or below `lineY`, at either edge of the viewport. */
+/** Positions `name` as near `lineY` as possible without overlap, at either edge of the viewport. */
 export function buildLineName(name: string, lineY: number, context: LabelContext): TextShape {
   const offset = context.fontSize / 2 + 3;
-  const candidateYs = [lineY - offset, lineY + offset];
-  return { ...buildEdgeText(name, ["start", "end"], candidateYs, context), role: "lineName" };
+  const candidateYs = [-1, 1, -3.5, 3.5].map((multiple) => lineY + multiple * offset);
+  return buildEdgeText("lineName", name, ["start", "end"], candidateYs, context);
 }

@@ -27,11 +27,14 @@ export function createLabelLayout(viewport: Rect) {
 
   /** Reserves and returns the lowest-cost of `candidates`. Ties go to the lowest index. */
   function allocateRect(candidates: readonly Rect[]): Rect {
-    const { rect } = candidates
-      .map((candidate) => ({ rect: candidate, cost: getCost(candidate) }))
-      .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
-    reserveRect(rect);
-    return rect;
+    let best = { rect: viewport, cost: Infinity };
+    for (const rect of candidates) {
+      const cost = getCost(rect);
+      if (cost < best.cost) best = { rect, cost };
+      if (cost === 0) break;
+    }
+    reserveRect(best.rect);
+    return best.rect;
   }
 
   return { reserveRect, penalizeRect, allocateRect };

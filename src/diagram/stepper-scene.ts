@@ -1,4 +1,4 @@
-import { FIELD_DEPTH_STEPS } from "@/drill/field";
+import { FIELD_DEPTH_STEPS, FIELD_WIDTH_STEPS } from "@/drill/field";
 import { clamp } from "@/drill/numbers";
 import { getFieldPartName, type FieldSettings } from "@/drill/settings";
 
@@ -39,8 +39,7 @@ export function buildStepperScene(
   const layout = createDotLayout(dots, camera);
 
   const maskRects = getMarginMaskRects(camera);
-  const edgeShapes: Shape[] = [
-    ...maskRects.map((rect): Shape => ({ kind: "path", role: "margin", d: formatRectPath(rect) })),
+  const edgeNames = [
     ...buildSidelineNames(camera, settings, layout),
     ...buildCornerSideNames(camera, settings, layout),
   ];
@@ -49,7 +48,7 @@ export function buildStepperScene(
   for (const { bounds } of [...buildYardNumberRows(camera.scale), ...fallbackNumbers]) {
     layout.penalizeRect(bounds);
   }
-  const hashNameShapes = buildHashNames(camera, settings, layout);
+  const hashNames = buildHashNames(camera, settings, layout);
   const neighborDots = dots.filter((dot) => dot.kind !== "current").reverse();
   const markerShapes: Shape[] = [
     ...fallbackNumbers,
@@ -57,7 +56,19 @@ export function buildStepperScene(
     ...neighborDots.flatMap(buildDotShapes),
     ...buildSetLabels(dots, layout, SET_FONT_SIZE),
   ];
-  return { markerShapes, hashNameShapes, edgeShapes };
+  // The names are in viewport space, so that their values do not change when the camera pans.
+  const translateRect = (rect: Rect) => ({ ...rect, x: rect.x - camera.x, y: rect.y - camera.y });
+  const translateText = (text: TextShape) => ({ ...text, bounds: translateRect(text.bounds) });
+  const maskShapes = maskRects.map((rect): Shape => ({
+    kind: "path",
+    role: "margin",
+    d: formatRectPath(translateRect(rect)),
+  }));
+  return {
+    markerShapes,
+    hashNameShapes: hashNames.map(translateText),
+    edgeShapes: [...maskShapes, ...edgeNames.map(translateText)],
+  };
 }
 
 /** Returns the y range of the field that is visible between the top and bottom margins. */
@@ -85,11 +96,15 @@ function getMarginMaskRects(camera: Camera): Rect[] {
 
 function buildHashNames(camera: Camera, settings: FieldSettings, layout: LabelLayout) {
   const { top, bottom } = getVisibleRange(camera);
+  // Narrowed to the field's width, so that a name does not cross a goal line.
+  const left = Math.max(camera.x, 0);
+  const right = Math.min(camera.x + camera.width, FIELD_WIDTH_STEPS * camera.scale);
+  const fieldCamera = { ...camera, x: left, width: right - left };
   return (["backHash", "frontHash"] as const).map((hash) => {
     const lineY = projectLineY(hash, settings.hashType, camera);
     const text = getOffscreenArrow(lineY, camera) + getFieldPartName(hash, settings);
     const anchorY = clamp(lineY, top + MARGIN_HEIGHT * 0.8, bottom);
-    return buildLineName(text, anchorY, { camera, layout, fontSize: HASH_FONT_SIZE });
+    return buildLineName(text, anchorY, { camera: fieldCamera, layout, fontSize: HASH_FONT_SIZE });
   });
 }
 

@@ -20,7 +20,8 @@ export interface SvgElement {
   readonly testID?: string;
 }
 
-const HALO_WIDTH = 3.5;
+/** Stroke width of the field-colored outline that separates text from the lines behind it. */
+export const HALO_WIDTH = 3.5;
 /** Distance from the vertical center of a digit to its baseline. */
 const BASELINE_OFFSET_EM = 0.35;
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
@@ -29,17 +30,15 @@ export function formatViewBox({ x, y, width, height }: Rect): string {
   return [x, y, width, height].map(roundToHundredth).join(" ");
 }
 
-export function buildSvgElements(shapes: readonly Shape[], colors: DiagramColors): SvgElement[] {
-  return shapes.flatMap((shape) => {
-    switch (shape.kind) {
-      case "path":
-        return buildPathElement(shape, colors);
-      case "circle":
-        return buildCircleElement(shape, colors);
-      case "text":
-        return buildTextElements(shape, colors);
-    }
-  });
+export function buildSvgElement(shape: Shape, colors: DiagramColors): SvgElement {
+  switch (shape.kind) {
+    case "path":
+      return buildPathElement(shape, colors);
+    case "circle":
+      return buildCircleElement(shape, colors);
+    case "text":
+      return buildTextElement(shape, colors);
+  }
 }
 
 function getStyleAttributes(style: ShapeStyle, colors: DiagramColors, scale = 1) {
@@ -71,8 +70,8 @@ function buildCircleElement(shape: CircleShape, colors: DiagramColors): SvgEleme
   return { tag: "circle", attributes, testID: shape.testID };
 }
 
-function buildTextElements(shape: TextShape, colors: DiagramColors): SvgElement[] {
-  const { role, text, bounds, fontSize, anchor = "middle", isOutsideField } = shape;
+function buildTextElement(shape: TextShape, colors: DiagramColors): SvgElement {
+  const { role, text, bounds, fontSize, anchor = "middle" } = shape;
   const attributes = {
     x: roundToHundredth(bounds.x + bounds.width * ANCHOR_FRACTIONS[anchor]),
     y: roundToHundredth(bounds.y + bounds.height / 2 + fontSize * BASELINE_OFFSET_EM),
@@ -80,16 +79,5 @@ function buildTextElements(shape: TextShape, colors: DiagramColors): SvgElement[
     textAnchor: anchor,
     fill: getStyleAttributes(SHAPE_STYLES[role], colors).fill,
   };
-  const element: SvgElement = { tag: "text", text, attributes };
-  if (isOutsideField) return [element];
-
-  // react-native-svg does not support `paint-order`, so the halo is a second element.
-  const haloAttributes = {
-    ...attributes,
-    fill: colors.field,
-    stroke: colors.field,
-    strokeWidth: HALO_WIDTH,
-    strokeLinejoin: "round",
-  };
-  return [{ ...element, attributes: haloAttributes }, element];
+  return { tag: "text", text, attributes };
 }

@@ -42,11 +42,8 @@ export const setEntrySchema = z
     "It is not a set.",
   )
   .check(({ value, issues }) => {
-    function addIssue(fieldName: string, message: string | null) {
-      if (message) issues.push({ code: "custom", path: [fieldName], message, input: value });
-    }
-    addIssue("lrSteps", validateSideToSide(value));
-    addIssue("fbSteps", validateFrontToBack(value));
+    const message = validateSideToSide(value) ?? validateFrontToBack(value);
+    if (message) issues.push({ code: "custom", message, input: value });
   });
 
 export const drillSetSchema = setEntrySchema.safeExtend({

@@ -1,4 +1,4 @@
-/** Escaped HTML. Only the `html` template tag constructs it. */
+/** Escaped HTML. Only this module constructs it. */
 class SafeHtml {
   constructor(readonly source: string) {}
 }
@@ -7,14 +7,37 @@ export type { SafeHtml };
 
 type HtmlValue = SafeHtml | string | number | false | undefined | readonly HtmlValue[];
 
+const SPECIAL_CHARACTERS = /[&<>"']/g;
+
+function escapeCharacter(character: string): string {
+  return `&#${character.charCodeAt(0)};`;
+}
+
 function renderValue(value: HtmlValue): string {
-  if (value instanceof SafeHtml) return value.source;
-  if (Array.isArray(value)) return value.map(renderValue).join("");
-  if (value === false || value === undefined) return "";
-  return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof value === "string") return value.replace(SPECIAL_CHARACTERS, escapeCharacter);
+  if (typeof value === "number") return String(value);
+  if (!value) return "";
+  return value instanceof SafeHtml ? value.source : value.map(renderValue).join("");
+}
+
+/** Renders the defined `attributes` as ` name="value"` pairs, renaming any key in `nameMap`. */
+export function renderAttributes(
+  attributes: Readonly<Record<string, HtmlValue>>,
+  nameMap: Readonly<Record<string, string>>,
+): SafeHtml {
+  let source = "";
+  for (const key of Object.keys(attributes)) {
+    const value = attributes[key];
+    if (value !== undefined) source += ` ${nameMap[key] ?? key}="${renderValue(value)}"`;
+  }
+  return new SafeHtml(source);
 }
 
 /** Template tag that escapes every interpolated value that is not already `SafeHtml`. */
 export function html(strings: TemplateStringsArray, ...values: readonly HtmlValue[]): SafeHtml {
-  return new SafeHtml(strings.map((text, index) => text + renderValue(values[index])).join(""));
+  let source = "";
+  for (let index = 0; index < strings.length; index++) {
+    source += strings[index] + renderValue(values[index]);
+  }
+  return new SafeHtml(source);
 }

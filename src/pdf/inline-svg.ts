@@ -1,12 +1,7 @@
 import type { Scene } from "@/diagram/shapes";
-import {
-  buildSvgElements,
-  formatViewBox,
-  type DiagramColors,
-  type SvgElement,
-} from "@/diagram/svg";
+import { buildSvgElement, formatViewBox, type DiagramColors, type SvgElement } from "@/diagram/svg";
 
-import { html, type SafeHtml } from "./html";
+import { html, renderAttributes, type SafeHtml } from "./html";
 
 /** Grayscale is sufficient because the three dots differ in shape. */
 const PRINT_COLORS: DiagramColors = {
@@ -21,20 +16,24 @@ const PRINT_COLORS: DiagramColors = {
   next: "#000",
 };
 
-function convertToKebabCase(name: string): string {
-  return name.replace(/[A-Z]/g, "-$&").toLowerCase();
-}
+const SVG_ATTRIBUTE_NAMES: Readonly<Record<string, string>> = {
+  fontSize: "font-size",
+  strokeLinecap: "stroke-linecap",
+  strokeLinejoin: "stroke-linejoin",
+  strokeOpacity: "stroke-opacity",
+  strokeWidth: "stroke-width",
+  textAnchor: "text-anchor",
+};
 
 function renderElement({ tag, attributes, text }: SvgElement): SafeHtml {
-  const attributeHtml = Object.entries(attributes)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => html` ${convertToKebabCase(name)}="${value}"`);
-  return html`<${tag}${attributeHtml}>${text}</${tag}>`;
+  return html`<${tag}${renderAttributes(attributes, SVG_ATTRIBUTE_NAMES)}>${text}</${tag}>`;
 }
 
 export function renderInlineSvg({ camera, shapes }: Scene): SafeHtml {
   // The one-step grid is too dense to print legibly at card size.
   const printedShapes = shapes.filter((shape) => shape.role !== "stepGrid");
-  const elements = buildSvgElements(printedShapes, PRINT_COLORS).map(renderElement);
+  const elements = printedShapes.map((shape) =>
+    renderElement(buildSvgElement(shape, PRINT_COLORS)),
+  );
   return html`<svg viewBox="${formatViewBox(camera)}">${elements}</svg>`;
 }

@@ -1,3 +1,5 @@
+import { HALO_WIDTH } from "@/diagram/svg";
+
 import {
   CARD_GAP,
   CARD_HEIGHT,
@@ -54,6 +56,7 @@ export const STYLES = html`<style>
   .counts { text-align: right; white-space: nowrap; }
   .diagram { position: relative; flex: 1; margin: ${CARD_GAP}px 0; border: 1px solid #999; }
   svg { position: absolute; width: 100%; height: 100%; font-weight: 700; }
+  text { paint-order: stroke; stroke: #fff; stroke-width: ${HALO_WIDTH}px; stroke-linejoin: round; }
   .card-footer {
     display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 8px;
     margin-top: ${CARD_GAP}px; color: #333;

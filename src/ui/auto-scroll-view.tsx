@@ -32,7 +32,7 @@ export function AutoScrollView({ resetKey, className, children }: AutoScrollView
       if (!size || !contentRef.current) return;
       target.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const minOffset = top + height + SCROLL_MARGIN - size.height;
-        const y = Math.min(Math.max(offsetRef.current, minOffset), top - SCROLL_MARGIN);
+        const y = Math.max(Math.min(offsetRef.current, top - SCROLL_MARGIN), minOffset);
         if (y !== offsetRef.current) scrollViewRef.current?.scrollTo({ y, animated });
       });
     },
@@ -68,13 +68,14 @@ interface ScrollTargetProps extends ContainerProps {
 
 export function ScrollTarget({ scrollKey, className, children }: ScrollTargetProps) {
   const targetRef = useRef<View>(null);
+  const [size, onLayout] = useLayoutSize();
   const scrollIntoView = use(ScrollIntoViewContext);
   useEffect(() => {
-    if (scrollKey !== null && targetRef.current) scrollIntoView(targetRef.current);
-  }, [scrollKey, scrollIntoView]);
+    if (scrollKey !== null && size && targetRef.current) scrollIntoView(targetRef.current);
+  }, [scrollKey, size, scrollIntoView]);
 
   return (
-    <View ref={targetRef} collapsable={false} className={className}>
+    <View ref={targetRef} onLayout={onLayout} collapsable={false} className={className}>
       {children}
     </View>
   );

@@ -21,7 +21,7 @@ interface DialogProps {
 export function Dialog({ title, isSheet, children, onClose }: DialogProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const heading = (
-    <Text role="heading" variant="title" className="shrink grow">
+    <Text role="heading" variant="title" className={isSheet ? "flex-1 py-2" : ""}>
       {title}
     </Text>
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
 const VARIANT_CLASSES = {
@@ -39,7 +40,7 @@ interface Props extends TextProps {
   readonly limitScaling?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   limitScaling,
@@ -53,4 +54,4 @@ export function Text({
       {...rest}
     />
   );
-}
+});

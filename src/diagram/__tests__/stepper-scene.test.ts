@@ -69,7 +69,8 @@ test("property: the canvas covers the visible field", () => {
 test("property: all six names are in view", () => {
   assertForAnyScene(({ camera, getShapes }) => {
     const names = getShapes("sideName", "lineName");
-    expect(names.filter(({ bounds }) => containsRect(camera, bounds))).toHaveLength(6);
+    const viewport = { ...camera, x: 0, y: 0 };
+    expect(names.filter(({ bounds }) => containsRect(viewport, bounds))).toHaveLength(6);
   });
 });
 
@@ -80,9 +81,12 @@ test("property: at least two yard numbers are in view", () => {
   });
 });
 
-test("property: set labels do not overlap", () => {
+test.each([
+  ["set labels", ["currentLabel", "neighborLabel"]],
+  ["side and line names", ["sideName", "lineName"]],
+])("property: %s do not overlap", (_description, roles) => {
   assertForAnyScene(({ getShapes }) => {
-    const labels = getShapes("currentLabel", "neighborLabel");
+    const labels = getShapes(...roles);
     for (const [index, label] of labels.entries()) {
       for (const otherLabel of labels.slice(index + 1)) {
         expect(getOverlapArea(label.bounds, otherLabel.bounds)).toBe(0);

@@ -34,7 +34,7 @@ function fitCommonFontSize(lines: readonly string[], maxFontSize: number, maxWid
 export function getStepperLayout(screen: Size, textScale: number, names: FieldNames) {
   const isLandscape = screen.width > screen.height;
   const cardWidth = isLandscape
-    ? clamp(screen.width * 0.37, 300, 460)
+    ? clamp(screen.width * 0.38, 320, 460)
     : Math.min(screen.width, MAX_CARD_WIDTH);
   const lineWidth = (cardWidth - COORDINATE_INSET) / FONT_WIDTH_RATIO / textScale;
   const preferredFontSize = clamp(cardWidth / 16.5, 20, 30);

@@ -23,7 +23,7 @@ export function Dial({ selection, onPress }: SelectionProps & { onPress(): void 
   const label = formatLabel(selection.current);
   const progressLength = ((selection.index + 1) / selection.sets.length) * RING_CIRCUMFERENCE;
   return (
-    <View testID="set-dial" className="max-w-28 grow basis-21 flex-row items-center">
+    <View testID="set-dial" className="flex-row items-center">
       <View className="items-center justify-center">
         <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
           <Circle {...RING_PROPS} stroke={palette.border} />

@@ -79,11 +79,11 @@ export function FieldView({ selection, size, zoom }: Props) {
           </Animated.View>
           <Animated.View style={[styles.layer, hashNameStyle]}>
             <View style={{ transform: [{ translateY: camera.y }] }}>
-              <ShapeLayer {...camera} shapes={scene.hashNameShapes} />
+              <ShapeLayer x={0} y={0} {...size} shapes={scene.hashNameShapes} />
             </View>
           </Animated.View>
           <View style={styles.layer}>
-            <ShapeLayer {...camera} shapes={scene.edgeShapes} />
+            <ShapeLayer x={0} y={0} {...size} shapes={scene.edgeShapes} />
           </View>
           <AnimatedDot
             key={`${selection.song.id} ${isFlipped}`}

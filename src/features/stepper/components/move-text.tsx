@@ -44,7 +44,7 @@ export function MoveText({ title, move, lineCount }: MoveTextProps) {
       {showHalfway && !isHold(move) && (
         <Text {...lineProps}>
           <MutedSpan text="Halfway " />
-          <ShortCoordinate coordinate={getHalfwayCoordinate(move)} />
+          <ShortCoordinate coordinate={getHalfwayCoordinate(move)} variant="span" />
         </Text>
       )}
     </>

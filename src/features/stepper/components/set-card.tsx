@@ -46,16 +46,16 @@ export function SetCard({
           className={`rounded-dialog border border-border bg-raised px-3.5 pt-2.5 pb-1 ${layout.isLandscape ? "flex-1 overflow-hidden" : ""}`}
         >
           <View {...LIVE_REGION_PROPS}>
-            <View className="mb-1 flex-row items-center">
+            <View className="mb-1 flex-row items-center justify-between">
               <Dial
                 selection={selection}
                 onPress={() => runUnlessSwiped(() => setOpenDialog("goToSet"))}
               />
-              <LabeledValue label="Counts" value={String(current.counts)} className="flex-3" />
+              <LabeledValue label="Counts" value={String(current.counts)} className="w-12" />
               <LabeledValue
                 label="Step size"
                 value={(moveIn && formatStepSize(moveIn)) ?? "–"}
-                className="flex-7"
+                className="w-27"
               />
               <View className="-mr-2">
                 <IconButton
@@ -93,6 +93,8 @@ export function SetCard({
   );
 }
 
+const SINGLE_LINE_PROPS = { limitScaling: true, numberOfLines: 1, adjustsFontSizeToFit: true };
+
 interface LabeledValueProps {
   readonly label: string;
   readonly value: string;
@@ -102,15 +104,10 @@ interface LabeledValueProps {
 function LabeledValue({ label, value, className }: LabeledValueProps) {
   return (
     <View className={className}>
-      <Text variant="small" color="muted" limitScaling>
+      <Text variant="small" color="muted" {...SINGLE_LINE_PROPS}>
         {label}
       </Text>
-      <Text
-        variant="titleSpan"
-        limitScaling
-        numberOfLines={1}
-        className="text-[21px] leading-[28px]"
-      >
+      <Text variant="titleSpan" {...SINGLE_LINE_PROPS} className="text-[21px] leading-[28px]">
         {value}
       </Text>
     </View>

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { UndoToast } from "@/components/undo-toast";
 import { formatSetForScreenReader } from "@/drill/format";
 import { useSettings } from "@/state/use-store";
-import { Screen } from "@/ui/screen";
 import { useAnnouncement } from "@/ui/use-announcement";
 import { useSafeAreaSize, useLayoutSize, useTextScale } from "@/ui/use-size";
 
@@ -26,26 +25,21 @@ export function Stepper({ selection }: SelectionProps) {
   useAnnouncement(useIsFocused() ? formatSetForScreenReader(selection.current, settings) : null);
 
   return (
-    <Screen layout="wide" isAboveTabs>
-      <View className={`flex-1 ${layout.isLandscape ? "flex-row" : ""}`}>
-        <View className="flex-1">
-          <Toolbar song={selection.song} zoom={zoom} onZoom={cycleZoom} />
-          <View testID="field" onLayout={onFieldLayout} className="flex-1 overflow-hidden">
-            {fieldSize && <FieldView selection={selection} size={fieldSize} zoom={zoom} />}
-          </View>
-          <UndoToast />
+    <View className={`flex-1 ${layout.isLandscape ? "flex-row" : ""}`}>
+      <View className="flex-1">
+        <Toolbar song={selection.song} zoom={zoom} onZoom={cycleZoom} />
+        <View testID="field" onLayout={onFieldLayout} className="flex-1 overflow-hidden">
+          {fieldSize && <FieldView selection={selection} size={fieldSize} zoom={zoom} />}
         </View>
-        <View
-          className={`gap-2 pb-2 ${layout.isLandscape ? "pt-2 pr-3" : "self-center px-3"}`}
-          style={{ width: layout.cardWidth }}
-        >
-          <SetCard selection={selection} layout={layout} />
-          <StepButtons
-            hasPrevious={Boolean(selection.previous)}
-            hasNext={Boolean(selection.next)}
-          />
-        </View>
+        <UndoToast />
       </View>
-    </Screen>
+      <View
+        className={`gap-2 pb-2 ${layout.isLandscape ? "pt-2 pr-2 pl-1" : "self-center px-3"}`}
+        style={{ width: layout.cardWidth }}
+      >
+        <SetCard selection={selection} layout={layout} />
+        <StepButtons hasPrevious={Boolean(selection.previous)} hasNext={Boolean(selection.next)} />
+      </View>
+    </View>
   );
 }
