@@ -35,7 +35,7 @@ export function buildCloseUpScene(
   { showHalfway, isFlipped, badgeSize = { width: 0, height: 0 } }: CloseUpOptions,
 ): Scene {
   const camera = fitCamera(getFramedPoints(markers, settings.hashType), size, {
-    insets: { top: 26, right: 36 + badgeSize.width, bottom: 30, left: 44 },
+    insets: { top: 22, right: 36 + badgeSize.width, bottom: 28, left: 44 },
     maxScale: MAX_SCALE,
     isFlipped,
   });

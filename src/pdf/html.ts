@@ -7,17 +7,19 @@ export type { SafeHtml };
 
 type HtmlValue = SafeHtml | string | number | false | undefined | readonly HtmlValue[];
 
-const SPECIAL_CHARACTERS = /[&<>"']/g;
-
-function escapeCharacter(character: string): string {
-  return `&#${character.charCodeAt(0)};`;
+function escapeText(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
 function renderValue(value: HtmlValue): string {
-  if (typeof value === "string") return value.replace(SPECIAL_CHARACTERS, escapeCharacter);
+  if (typeof value === "string") return escapeText(value);
   if (typeof value === "number") return String(value);
   if (!value) return "";
-  return value instanceof SafeHtml ? value.source : value.map(renderValue).join("");
+  if (value instanceof SafeHtml) return value.source;
+  // Concatenation is lazy, whereas `join` would copy the document once per nesting level.
+  let source = "";
+  for (const item of value) source += renderValue(item);
+  return source;
 }
 
 /** Renders the defined `attributes` as ` name="value"` pairs, renaming any key in `nameMap`. */

@@ -67,4 +67,6 @@ export function getStepperLayout(screen: Size, textScale: number, names: FieldNa
   };
 }
 
-export type StepperLayout = ReturnType<typeof getStepperLayout>;
+export interface LayoutProps {
+  readonly layout: ReturnType<typeof getStepperLayout>;
+}

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { RouteDiagram } from "@/components/route-diagram";
 import { UndoToast } from "@/components/undo-toast";
 import { PATHS } from "@/hooks/navigation";
+import { findSong } from "@/state/book";
 import { useAppState } from "@/state/use-store";
 import { Button } from "@/ui/button";
 import { EmptyState } from "@/ui/empty-state";
@@ -10,23 +11,10 @@ import { Header } from "@/ui/header";
 import { Screen } from "@/ui/screen";
 
 import { Stepper } from "./components/stepper";
-import { useStepperSelection } from "./use-stepper-selection";
-
-/** Subscribes to the selection below `Screen`, so that a step does not render `Screen` again. */
-function ConnectedStepper() {
-  const selection = useStepperSelection();
-  return selection && <Stepper selection={selection} />;
-}
 
 export function StepperScreen() {
-  const hasSelection = useAppState((state) => state.stepper.songId !== null);
-  if (hasSelection) {
-    return (
-      <Screen layout="wide" isAboveTabs>
-        <ConnectedStepper />
-      </Screen>
-    );
-  }
+  const song = useAppState(({ book, stepper }) => findSong(book, stepper.songId));
+  if (song) return <Stepper song={song} />;
 
   return (
     <Screen isAboveTabs header={<Header title="Field" />}>

@@ -6,6 +6,10 @@ import { useMoveSelection } from "./use-move-selection";
 
 const PRESS_SUPPRESSION_MS = 50;
 
+export interface SwipeGuardProps {
+  runUnlessSwiped(action: () => void): void;
+}
+
 function createCardSwipe(moveSelection: (offset: number) => void) {
   // An object, because gesture callbacks compile to worklets, which capture variables by value.
   const touch = { startX: 0, startY: 0, endTime: 0 };

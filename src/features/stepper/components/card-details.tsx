@@ -5,28 +5,23 @@ import { useAppState } from "@/state/use-store";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 
-import type { StepperLayout } from "../stepper-layout";
-import type { SelectionProps } from "../use-stepper-selection";
-import { MoveInRow, MoveOutRow } from "./move-rows";
+import type { LayoutProps } from "../stepper-layout";
+import type { SwipeGuardProps } from "../use-card-swipe";
+import { useNextSong } from "../use-next-song";
+import { MoveInRow, MoveOutRow, NextSongRow } from "./move-rows";
 import { NoteRow } from "./note-row";
 
-interface Props extends SelectionProps {
-  readonly layout: StepperLayout;
-  runUnlessSwiped(action: () => void): void;
+interface Props extends LayoutProps, SwipeGuardProps {
   onExpand(): void;
 }
 
 /** The note and both moves, truncated to a fixed height. */
-export function CardDetails({ selection, layout, runUnlessSwiped, onExpand }: Props) {
+export function CardDetails({ layout, runUnlessSwiped, onExpand }: Props) {
+  const nextSong = useNextSong();
   const selectSet = useAppState((state) => state.selectSet);
   const lineCount = layout.isLandscape ? 3 : 2;
-  const noteRow = <NoteRow set={selection.current} numberOfLines={1} />;
+  const noteRow = <NoteRow numberOfLines={1} />;
   const handleExpand = () => runUnlessSwiped(onExpand);
-
-  function handleMoveOutPress() {
-    if (selection.nextSong) selectSet(selection.nextSong.id, 0);
-    else onExpand();
-  }
 
   if (layout.isCollapsed) {
     return (
@@ -55,15 +50,19 @@ export function CardDetails({ selection, layout, runUnlessSwiped, onExpand }: Pr
     <>
       <Pressable role="button" onPress={handleExpand} className="active:opacity-70">
         <View className="border-b border-border pt-1 pb-1.5">{noteRow}</View>
-        <MoveInRow selection={selection} lineCount={lineCount} />
+        <MoveInRow lineCount={lineCount} />
       </Pressable>
-      <Pressable
-        role="button"
-        onPress={() => runUnlessSwiped(handleMoveOutPress)}
-        className="active:opacity-70"
-      >
-        <MoveOutRow selection={selection} lineCount={lineCount} />
-      </Pressable>
+      {nextSong ? (
+        <NextSongRow
+          song={nextSong}
+          lineCount={lineCount}
+          onPress={() => runUnlessSwiped(() => selectSet(nextSong.id, 0))}
+        />
+      ) : (
+        <Pressable role="button" onPress={handleExpand} className="active:opacity-70">
+          <MoveOutRow lineCount={lineCount} />
+        </Pressable>
+      )}
     </>
   );
 }

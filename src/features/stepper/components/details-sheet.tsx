@@ -1,36 +1,34 @@
-import { Pressable, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 
 import { formatLabel } from "@/drill/label";
 import { useAppState } from "@/state/use-store";
 import { Dialog } from "@/ui/dialog";
 
-import type { SelectionProps } from "../use-stepper-selection";
-import { MoveInRow, MoveOutRow } from "./move-rows";
+import { useSelection } from "../selection-context";
+import { useNextSong } from "../use-next-song";
+import { MoveInRow, MoveOutRow, NextSongRow } from "./move-rows";
 import { NoteRow } from "./note-row";
 
 /** The note and both moves, without truncation. */
-export function DetailsSheet({ selection, onClose }: SelectionProps & { onClose(): void }) {
+export function DetailsSheet({ onClose }: { onClose(): void }) {
+  const { current } = useSelection();
+  const nextSong = useNextSong();
   const selectSet = useAppState((state) => state.selectSet);
-  const { current, nextSong } = selection;
-  const moveOutRow = <MoveOutRow selection={selection} />;
   return (
     <Dialog isSheet title={`Set ${formatLabel(current)}`} onClose={onClose}>
       <ScrollView tabIndex={0} contentContainerClassName="gap-2 p-4">
-        <NoteRow set={current} />
-        <MoveInRow selection={selection} />
+        <NoteRow />
+        <MoveInRow />
         {nextSong ? (
-          <Pressable
-            role="button"
+          <NextSongRow
+            song={nextSong}
             onPress={() => {
               selectSet(nextSong.id, 0);
               onClose();
             }}
-            className="min-h-11 active:opacity-70"
-          >
-            {moveOutRow}
-          </Pressable>
+          />
         ) : (
-          moveOutRow
+          <MoveOutRow />
         )}
       </ScrollView>
     </Dialog>

@@ -1,15 +1,12 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { fitFontSize } from "@/diagram/text-metrics";
 import { formatLabel } from "@/drill/label";
-import { Icon } from "@/ui/icon";
-import { OverlayButton } from "@/ui/overlay-button";
 import { usePalette } from "@/ui/palette";
 import { Text } from "@/ui/text";
 
-import type { SelectionProps } from "../use-stepper-selection";
+import { useSelection } from "../selection-context";
 
 const DIAL_SIZE = 58;
 const CENTER = { cx: DIAL_SIZE / 2, cy: DIAL_SIZE / 2 };
@@ -18,36 +15,33 @@ const RING_CIRCUMFERENCE = 2 * Math.PI * RING_PROPS.r;
 const INNER_RADIUS = 22;
 
 /** Shows the current label inside a progress ring. */
-export function Dial({ selection, onPress }: SelectionProps & { onPress(): void }) {
+export function Dial() {
+  const selection = useSelection();
   const palette = usePalette();
   const label = formatLabel(selection.current);
   const progressLength = ((selection.index + 1) / selection.sets.length) * RING_CIRCUMFERENCE;
   return (
-    <View testID="set-dial" className="flex-row items-center">
-      <View className="items-center justify-center">
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
-          <Circle {...RING_PROPS} stroke={palette.border} />
-          <Circle
-            {...RING_PROPS}
-            stroke={palette.accent}
-            strokeLinecap="round"
-            strokeDasharray={[progressLength, RING_CIRCUMFERENCE]}
-            transform={`rotate(-90 ${CENTER.cx} ${CENTER.cy})`}
-          />
-          <Circle {...CENTER} r={INNER_RADIUS} fill={palette["accent-fill"]} />
-        </Svg>
-        <Text
-          variant="titleSpan"
-          color="on-fill"
-          allowFontScaling={false}
-          className="absolute"
-          style={{ fontSize: fitFontSize(label, 21, INNER_RADIUS * 1.7) }}
-        >
-          {label}
-        </Text>
-      </View>
-      <Icon icon={ChevronDown} color="muted" size={18} />
-      <OverlayButton label="Go to set" onPress={onPress} />
+    <View className="items-center justify-center">
+      <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+        <Circle {...RING_PROPS} stroke={palette.border} />
+        <Circle
+          {...RING_PROPS}
+          stroke={palette.accent}
+          strokeLinecap="round"
+          strokeDasharray={[progressLength, RING_CIRCUMFERENCE]}
+          transform={`rotate(-90 ${CENTER.cx} ${CENTER.cy})`}
+        />
+        <Circle {...CENTER} r={INNER_RADIUS} fill={palette["accent-fill"]} />
+      </Svg>
+      <Text
+        variant="titleSpan"
+        color="on-fill"
+        allowFontScaling={false}
+        className="absolute"
+        style={{ fontSize: fitFontSize(label, 21, INNER_RADIUS * 1.7) }}
+      >
+        {label}
+      </Text>
     </View>
   );
 }

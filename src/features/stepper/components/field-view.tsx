@@ -16,16 +16,17 @@ import type { SetEntry } from "@/drill/set";
 import type { FieldNames } from "@/drill/settings";
 import { useAppState, useSettings } from "@/state/use-store";
 
+import { useSelection } from "../selection-context";
 import { useAnimatedCamera } from "../use-animated-camera";
-import type { SelectionProps } from "../use-stepper-selection";
 import { AnimatedDot } from "./animated-dot";
 
-interface Props extends SelectionProps {
+interface Props {
   readonly size: Size;
   readonly zoom: number;
 }
 
-export function FieldView({ selection, size, zoom }: Props) {
+export function FieldView({ size, zoom }: Props) {
+  const selection = useSelection();
   const settings = useSettings();
   const { hashType } = settings;
   const { panCenter, marcherView: isFlipped, showHalfway } = useAppState((state) => state.stepper);

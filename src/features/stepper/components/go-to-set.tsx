@@ -5,14 +5,12 @@ import { SET_ROW_HEIGHT, SetLine } from "@/components/set-line";
 import { useAppState } from "@/state/use-store";
 import { Dialog } from "@/ui/dialog";
 
-import type { SelectionProps } from "../use-stepper-selection";
+import { useSelection } from "../selection-context";
 
 const ROWS_ABOVE_CURRENT = 3;
 
-export function GoToSet({
-  selection: { song, sets, index: currentIndex },
-  onClose,
-}: SelectionProps & { onClose(): void }) {
+export function GoToSet({ onClose }: { onClose(): void }) {
+  const { song, sets, index: currentIndex } = useSelection();
   const selectSet = useAppState((state) => state.selectSet);
   const height = Math.min(useWindowDimensions().height * 0.6, (sets.length + 1) * SET_ROW_HEIGHT);
 

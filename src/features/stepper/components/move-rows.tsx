@@ -1,9 +1,10 @@
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { ShapeLayer } from "@/components/shape-layer";
+import type { SongProps } from "@/components/song-route";
 import { buildDotShapes } from "@/diagram/dots";
 import { formatCounts } from "@/drill/format";
 import { formatLabel } from "@/drill/label";
@@ -12,7 +13,7 @@ import { joinWithDots } from "@/drill/text";
 import { Icon } from "@/ui/icon";
 import { useTextScale } from "@/ui/use-size";
 
-import type { SelectionProps } from "../use-stepper-selection";
+import { useSelection } from "../selection-context";
 import { MOVE_LINE_HEIGHT, MoveText, SongBoundaryText, type LineCountProps } from "./move-text";
 
 function renderLegendDot(kind: "previous" | "next") {
@@ -29,8 +30,8 @@ const NEXT_DOT = renderLegendDot("next");
 const FLAG_ICON = <Icon icon={Flag} color="muted" size={20} />;
 const NEXT_SONG_ICON = <Icon icon={ChevronsRight} color="accent" size={20} />;
 
-export function MoveInRow({ selection, lineCount }: SelectionProps & LineCountProps) {
-  const { previous, moveIn } = selection;
+export function MoveInRow({ lineCount }: LineCountProps) {
+  const { previous, moveIn } = useSelection();
   return (
     <MoveRow icon={previous ? PREVIOUS_DOT : FLAG_ICON} lineCount={lineCount}>
       {previous && moveIn ? (
@@ -42,8 +43,8 @@ export function MoveInRow({ selection, lineCount }: SelectionProps & LineCountPr
   );
 }
 
-export function MoveOutRow({ selection, lineCount }: SelectionProps & LineCountProps) {
-  const { next, moveOut, nextSong } = selection;
+export function MoveOutRow({ lineCount }: LineCountProps) {
+  const { next, moveOut } = useSelection();
   if (next && moveOut) {
     const destination = `To ${formatLabel(next)}`;
     const title = joinWithDots(destination, formatCounts(next.counts), formatStepSize(moveOut));
@@ -54,13 +55,23 @@ export function MoveOutRow({ selection, lineCount }: SelectionProps & LineCountP
     );
   }
   return (
-    <MoveRow icon={nextSong ? NEXT_SONG_ICON : FLAG_ICON} lineCount={lineCount}>
-      <SongBoundaryText
-        title="Last set"
-        detail={nextSong ? `Go on to ${nextSong.title}` : "The song ends here"}
-        isLink={Boolean(nextSong)}
-      />
+    <MoveRow icon={FLAG_ICON} lineCount={lineCount}>
+      <SongBoundaryText title="Last set" detail="The song ends here" />
     </MoveRow>
+  );
+}
+
+interface NextSongRowProps extends LineCountProps, SongProps {
+  onPress(): void;
+}
+
+export function NextSongRow({ song, lineCount, onPress }: NextSongRowProps) {
+  return (
+    <Pressable role="button" onPress={onPress} className="active:opacity-70">
+      <MoveRow icon={NEXT_SONG_ICON} lineCount={lineCount}>
+        <SongBoundaryText title="Last set" detail={`Go on to ${song.title}`} isLink />
+      </MoveRow>
+    </Pressable>
   );
 }
 

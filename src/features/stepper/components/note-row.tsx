@@ -6,10 +6,7 @@ import type { SetEntry } from "@/drill/set";
 import { Icon } from "@/ui/icon";
 import { Text } from "@/ui/text";
 
-interface Props {
-  readonly set: SetEntry;
-  readonly numberOfLines?: number;
-}
+import { useSelection } from "../selection-context";
 
 function getNotePrefix(set: SetEntry): string {
   const offsetText = formatOffsetFrom50(set);
@@ -17,7 +14,8 @@ function getNotePrefix(set: SetEntry): string {
   return offsetText ? `${offsetText} · ` : "";
 }
 
-export function NoteRow({ set, numberOfLines }: Props) {
+export function NoteRow({ numberOfLines }: { readonly numberOfLines?: number }) {
+  const set = useSelection().current;
   return (
     <View className="flex-row gap-2">
       <Icon icon={StickyNote} color="muted" size={20} />

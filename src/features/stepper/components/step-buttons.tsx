@@ -1,19 +1,18 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { memo } from "react";
 import { View } from "react-native";
 
+import type { SongProps } from "@/components/song-route";
+import { useAppState, useSets } from "@/state/use-store";
 import { Button } from "@/ui/button";
 import { useKeyDown } from "@/ui/use-key-down";
 
 import { useMoveSelection } from "../use-move-selection";
 
-interface Props {
-  readonly hasPrevious: boolean;
-  readonly hasNext: boolean;
-}
-
-export const StepButtons = memo(function StepButtons({ hasPrevious, hasNext }: Props) {
+export function StepButtons({ song }: SongProps) {
+  const lastIndex = useSets(song.id).length - 1;
+  const hasPrevious = useAppState(({ stepper }) => stepper.currentIndex > 0);
+  const hasNext = useAppState(({ stepper }) => stepper.currentIndex < lastIndex);
   const moveSelection = useMoveSelection();
   useKeyDown((key) => {
     if (key === "ArrowLeft") moveSelection(-1);
@@ -39,4 +38,4 @@ export const StepButtons = memo(function StepButtons({ hasPrevious, hasNext }: P
       />
     </View>
   );
-});
+}

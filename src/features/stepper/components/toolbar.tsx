@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import GitCommitHorizontal from "lucide-react-native/icons/git-commit-horizontal";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
-import { memo } from "react";
 import { View } from "react-native";
 
 import { formatHashType } from "@/drill/format";
@@ -23,7 +22,7 @@ interface Props {
   onZoom(): void;
 }
 
-export const Toolbar = memo(function Toolbar({ song, zoom, onZoom }: Props) {
+export function Toolbar({ song, zoom, onZoom }: Props) {
   return (
     <Header
       title={song.title}
@@ -38,7 +37,7 @@ export const Toolbar = memo(function Toolbar({ song, zoom, onZoom }: Props) {
       </View>
     </Header>
   );
-});
+}
 
 interface ButtonContentProps {
   readonly icon: IconComponent;
