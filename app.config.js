@@ -33,6 +33,12 @@ module.exports = {
   android: {
     package: "app.yardmark",
     allowBackup: true,
+    // The template requests these, but the system file picker and share sheet need none of them.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: getAssetPath("adaptive-foreground"),
       backgroundImage: getAssetPath("adaptive-background"),

@@ -13,7 +13,7 @@ export interface Dot extends Point {
   readonly radius: number;
 }
 
-const NESTED_RING_GAP = 4;
+const MIN_VISIBLE_WIDTH = 4.5;
 const TICK_HALF_LENGTH = 7;
 
 /** Diameters run from 13 to 19 points with `scale`, so that short moves show when zoomed out. */
@@ -21,7 +21,7 @@ export function getDotRadius(scale: number): number {
   return clamp(4.5 + scale * 0.7, 6.5, 9.5);
 }
 
-/** Returns the dots, topmost first. An occluded dot is enlarged to surround the dots above it. */
+/** Returns the dots, topmost first. An occluded dot is enlarged to extend past the dots above it. */
 export function layoutDots(markers: Partial<Markers>, camera: Camera, minRadius: number): Dot[] {
   const dots: Dot[] = [];
   for (const kind of ["current", "next", "previous"] as const) {
@@ -31,10 +31,10 @@ export function layoutDots(markers: Partial<Markers>, camera: Camera, minRadius:
     const center = projectPoint(marker.point, camera);
     let radius = minRadius;
     for (const upperDot of dots) {
-      const distance = getDistance(upperDot, center);
-      if (distance < upperDot.radius) {
-        radius = Math.max(radius, upperDot.radius + distance / 2 + NESTED_RING_GAP);
-      }
+      radius = Math.max(
+        radius,
+        upperDot.radius + MIN_VISIBLE_WIDTH - getDistance(upperDot, center),
+      );
     }
     dots.push({ kind, label: marker.label, radius, ...center });
   }

@@ -25,6 +25,7 @@ export interface LabelContext {
 export const NUMBER_ROW_STEPS = [13, 71];
 
 const EDGE_PADDING = 8;
+/** Under half the distance between the hashes, so that a name is always nearest to its own line. */
 const MAX_NAME_OFFSET_STEPS = 8;
 const YARD_INTERVALS = [5, 10, 20];
 
@@ -97,12 +98,8 @@ export function buildSideNames(
 
 /** Positions `name` as near `lineY` as possible without overlap, at either edge of the viewport. */
 export function buildLineName(name: string, lineY: number, context: LabelContext): TextShape {
-  const offset = context.fontSize / 2 + 3;
-  const candidateYs = [lineY - offset, lineY + offset];
-  // A larger offset is allowed only at scales where the name cannot be read as another line's.
-  const farOffset = offset * 3.5;
-  if (farOffset <= MAX_NAME_OFFSET_STEPS * context.camera.scale) {
-    candidateYs.push(lineY - farOffset, lineY + farOffset);
-  }
+  const minOffset = context.fontSize / 2 + 3;
+  const maxOffset = clamp(MAX_NAME_OFFSET_STEPS * context.camera.scale, minOffset, minOffset * 3.5);
+  const candidateYs = [lineY - minOffset, lineY + minOffset, lineY - maxOffset, lineY + maxOffset];
   return buildEdgeText("lineName", name, ["start", "end"], candidateYs, context);
 }

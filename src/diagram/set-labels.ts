@@ -1,3 +1,4 @@
+import type { Point } from "@/drill/field";
 import { getDistance, interpolatePoint } from "@/drill/position";
 
 import { getMoveSegments, type Dot } from "./dots";
@@ -10,6 +11,7 @@ const LABEL_ORDER = { previous: 0, current: 1, next: 2 };
 /** Offsets from the preferred angle in 30° increments, smallest first. */
 const ANGLE_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6].map((step) => (step * Math.PI) / 6);
 const LABEL_GAPS = [3, 14, 28];
+const DISTANCE_TOLERANCE = 3;
 const SAMPLES_PER_SEGMENT = 16;
 const LINE_SAMPLE_SIZE = { width: 6, height: 6 };
 const TICK_SIZE = { width: 22, height: 22 };
@@ -41,7 +43,10 @@ export function buildSetLabels(
     const role = isCurrent ? "currentLabel" : "neighborLabel";
     const fontSize = isCurrent ? baseFontSize * 1.15 : baseFontSize;
     const size = estimateTextSize(dot.label, fontSize);
-    const bounds = layout.allocateRect(listCandidateRects(dot, size, getOutwardAngle(dot, dots)));
+    const candidates = listCandidateCenters(dot, size, getOutwardAngle(dot, dots))
+      .filter((center) => isNearestDot(dot, center, dots))
+      .map((center) => createCenteredRect(center, size));
+    const bounds = layout.allocateRect(candidates);
     return { kind: "text", role, text: dot.label, fontSize, bounds };
   });
 }
@@ -60,7 +65,13 @@ function mergeCoincidentDots(dots: readonly Dot[]): Dot[] {
   });
 }
 
-function listCandidateRects(dot: Dot, size: Size, preferredAngle: number): Rect[] {
+/** A label that is nearer to another dot would be read as that dot's label. */
+function isNearestDot(dot: Dot, point: Point, dots: readonly Dot[]): boolean {
+  const distance = getDistance(dot, point);
+  return dots.every((other) => distance <= getDistance(other, point) + DISTANCE_TOLERANCE);
+}
+
+function listCandidateCenters(dot: Dot, size: Size, preferredAngle: number): Point[] {
   return LABEL_GAPS.flatMap((gap) =>
     ANGLE_OFFSETS.map((angleOffset) => {
       const dx = Math.cos(preferredAngle + angleOffset);
@@ -70,7 +81,7 @@ function listCandidateRects(dot: Dot, size: Size, preferredAngle: number): Rect[
         (dot.radius + gap + size.width / 2) / Math.abs(dx),
         (dot.radius + gap + size.height / 2) / Math.abs(dy),
       );
-      return createCenteredRect({ x: dot.x + dx * distance, y: dot.y + dy * distance }, size);
+      return { x: dot.x + dx * distance, y: dot.y + dy * distance };
     }),
   );
 }

@@ -18,7 +18,7 @@ export function BorderlessInput({ label, hasError, className = "", ...rest }: In
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       autoComplete="off"
       disableFullscreenUI
-      className={`min-h-11 min-w-0 rounded-control text-text tabular-nums web:outline-accent ${className}`}
+      className={`min-h-11 min-w-0 rounded-control text-text tabular-nums web:resize-none web:outline-accent ${className}`}
       {...rest}
     />
   );

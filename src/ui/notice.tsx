@@ -49,7 +49,7 @@ export function Notice({ kind, title, detail, className = "", children }: Notice
 }
 
 export function NoticeButton(props: ActionProps) {
-  return <Button preset="raised" className="grow" {...props} />;
+  return <Button preset="raised" className="shrink grow" {...props} />;
 }
 
 /** Renders nothing if `message` is empty. */

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { DEFAULT_SETTINGS } from "@/drill/settings";
-import { setArbitrary } from "@test/arbitraries";
+import { createStepsArbitrary, setArbitrary } from "@test/arbitraries";
 import { LONGEST_NAMES, buildSet } from "@test/builders";
 
 import { projectPoint } from "../camera";
@@ -51,6 +51,37 @@ describe("a hold", () => {
     const [previousDot, nextDot] = getShapes("previousDot", "nextRing");
     expect(previousDot.radius).toBeGreaterThan(nextDot.radius + 3);
   });
+});
+
+test("the label of a dot between two close neighbors is beside that dot", () => {
+  const [previous, current, next] = [3, 6, 9].map((steps) =>
+    buildSet(String(steps), 4, `S1 on 40 · ${steps} bhd FH`),
+  );
+  const { markers, camera, getShapes } = buildScene({
+    sets: { previous, current, next },
+    zoom: 1.8,
+  });
+  const [{ bounds }] = getShapes("currentLabel");
+  expect(bounds.y + bounds.height / 2).toBeCloseTo(projectPoint(markers.current.point, camera).y);
+});
+
+test("property: among close dots, the current label is near its dot", () => {
+  const nearbySetArbitrary = fc
+    .tuple(createStepsArbitrary(4), createStepsArbitrary(6))
+    .map(([lrSteps, fbSteps]) => buildSet("1", 4, `S1 ${lrSteps} in 40 · ${fbSteps} bhd FH`));
+  fc.assert(
+    fc.property(
+      nearbySetArbitrary,
+      nearbySetArbitrary,
+      nearbySetArbitrary,
+      (previous, current, next) => {
+        const { markers, camera, getShapes } = buildScene({ sets: { previous, current, next } });
+        const center = projectPoint(markers.current.point, camera);
+        const vicinity = createCenteredRect(center, { width: 130, height: 130 });
+        expect(containsRect(vicinity, getShapes("currentLabel")[0].bounds)).toBe(true);
+      },
+    ),
+  );
 });
 
 test("property: the current dot is in view", () => {

@@ -23,6 +23,6 @@ const NOTE_INPUT_HEIGHT = 54;
 /** Portrait only. The preview gets the height that the controls leave, so it shrinks first. */
 export function getPreviewHeight(screenHeight: number): number {
   const availableHeight = screenHeight - CONTROLS_HEIGHT;
-  const maxHeight = clamp(availableHeight - NOTE_INPUT_HEIGHT, 110, 440);
+  const maxHeight = clamp(availableHeight - NOTE_INPUT_HEIGHT, 110, 560);
   return clamp(availableHeight, 88, maxHeight);
 }

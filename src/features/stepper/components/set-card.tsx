@@ -25,7 +25,7 @@ export function SetCard({ layout }: LayoutProps) {
         <View
           testID="set-card"
           collapsable={false}
-          className={`rounded-dialog border border-border bg-raised px-3.5 pt-2.5 pb-1 ${layout.isLandscape ? "flex-1 overflow-hidden" : ""}`}
+          className={`rounded-dialog border border-border bg-raised px-3.5 pt-2.5 pb-1 ${layout.isLandscape ? "max-h-90 flex-1 overflow-hidden" : ""}`}
         >
           <View {...LIVE_REGION_PROPS}>
             <CardHeader

@@ -33,7 +33,7 @@ export function Stepper({ song }: SongProps) {
             <UndoToast />
           </View>
           <View
-            className={`gap-2 pb-2 ${layout.isLandscape ? "pt-2 pr-2 pl-1" : "self-center px-3"}`}
+            className={`gap-2 pb-2 ${layout.isLandscape ? "justify-center pt-2 pr-2 pl-1" : "self-center px-3"}`}
             style={{ width: layout.cardWidth }}
           >
             <SetCard layout={layout} />
