@@ -1,3 +1,5 @@
+import type { ErrorResult } from "../validation-errors";
+
 /**
  * The location of the counts in a row. `first` and `last` refer to the numbers between the label
  * and the coordinate.
@@ -28,10 +30,12 @@ export function parseHeader(line: string): CountsColumn | null {
 const COUNTS_WITH_UNIT = /(?<![\w.-])(-?\d+(?:\.\d+)?) *(?:counts?|cts?)\b[\s,;:|·.)]*$/i;
 const MEASURES_AND_TEMPOS = /\d+(?: +- +|- ?)(?:\d+|end)|\d+ *bpm|\bsub *\d+/gi;
 const EMPTY_LAST_CELL = /([\t,;|]) *\1 *$/;
+const DIGIT = /\p{N}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const NUMBER_TOKEN = /^[+-]?\d+(?:[.,]\d+)?$/;
 
 /** Parses the counts from `cells`, the text between a row's label and coordinate. Null if absent. */
-export function parseCounts(cells: string, column: CountsColumn): number | null {
+export function parseCounts(cells: string, column: CountsColumn): number | null | ErrorResult {
   const matchWithUnit = COUNTS_WITH_UNIT.exec(cells);
   if (matchWithUnit) return Number(matchWithUnit[1]);
   if (column === "absent" || column === "afterCoordinate") return null;
@@ -39,12 +43,23 @@ export function parseCounts(cells: string, column: CountsColumn): number | null 
 
   // In tab- or semicolon-delimited text, a comma is a decimal separator.
   const delimiter = /[\t;]/.test(cells) ? /[\s;:|·()]+/ : /[\s,:|·()]+/;
-  const numberTokens = cells
-    .replace(MEASURES_AND_TEMPOS, " ")
-    .split(delimiter)
-    .filter((token) => NUMBER_TOKEN.test(token));
-  const countsToken = numberTokens.at(column === "first" ? 0 : -1);
-  return countsToken === undefined ? null : Number(countsToken.replace(",", "."));
+  const tokens = cells.replace(MEASURES_AND_TEMPOS, " measure ").split(delimiter);
+  const countsToken = findCountsToken(tokens, column);
+  if (countsToken === undefined || !DIGIT.test(countsToken)) return null;
+  if (NUMBER_TOKEN.test(countsToken)) return Number(countsToken.replace(",", "."));
+  return { errorMessage: `“${countsToken}” is not a number of counts.` };
+}
+
+function findCountsToken(tokens: readonly string[], column: "first" | "last" | "noHeader") {
+  switch (column) {
+    case "first":
+      return tokens.find((token) => DIGIT.test(token));
+    case "noHeader":
+      return tokens.findLast((token) => DIGIT.test(token));
+    case "last":
+      // Not the last number: if the counts cell holds text, that number is the measure.
+      return tokens.findLast((token) => LETTER_OR_DIGIT.test(token));
+  }
 }
 
 const LEADING_COUNTS = /^(\d+)(?:\.0+)?(?: *(counts?|cts?))?(?:[\s,;|]+|$)/i;

@@ -56,6 +56,7 @@ export function parseRow(row: SheetRow, names: FieldNames): ParsedRow | ErrorRes
   const trailing = parseTrailingCells(parsed.textAfter, row.countsColumn);
   if (trailing.comment) warnings.push(`Note: ${trailing.comment}`);
   const counts = trailing.counts ?? parseCounts(remainingCells, row.countsColumn);
+  if (counts !== null && typeof counts !== "number") return counts;
   if (counts === null && row.countsColumn !== "absent") {
     warnings.push("No counts given, so 0 is used");
   }

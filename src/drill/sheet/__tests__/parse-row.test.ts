@@ -70,6 +70,13 @@ test("an off-field coordinate is clamped, and recorded in the note", () => {
   });
 });
 
+test.each(["4 7 n/a", "4 Part 2 7-9"])("%j has no counts, and gets a warning", (leadingCells) => {
+  expect(parseLine(`${leadingCells} ${COORDINATE}`)).toEqual({
+    entry: buildSet("4", 0),
+    warnings: ["No counts given, so 0 is used"],
+  });
+});
+
 test("text after the coordinate becomes the note", () => {
   expect(parseLine(`1 8 ${COORDINATE}, Horns up`).entry.note).toBe("Horns up");
 });
@@ -84,6 +91,7 @@ test.each([
   ["1 8 Side 1: -2 inside 35 On Front Hash", "“-2” is not a number of steps."],
   ["1 8 Side 1: 2 inside 50 On Front Hash", "Spots beside the 50"],
   [`1 300 ${COORDINATE}`, "Counts are a whole number"],
+  [`1 9 8+8 ${COORDINATE}`, "“8+8” is not a number of counts."],
   [`4.5 8 ${COORDINATE}`, "“4.5” is not a set."],
   [`1 8 ${COORDINATE} 2 8 ${COORDINATE}`, "more than one set"],
   ["1 8 Side 1: On 40 yd ln On Front Hash (NFL)", "It uses NFL hashes"],
@@ -105,9 +113,17 @@ test("property: the short form of any set parses back to that set", () => {
 
 test("property: the long form of any set parses back with any cell delimiter", () => {
   fc.assert(
-    fc.property(setArbitrary, fc.constantFrom(" ", "\t", ",", ", ", ";"), (set, delimiter) => {
-      const cells = [formatLabel(set), set.counts, ...formatLongCoordinate(set, DEFAULT_SETTINGS)];
-      expect(parseLine(cells.join(delimiter)).entry).toEqual({ ...set, note: "" });
-    }),
+    fc.property(
+      setArbitrary,
+      fc.constantFrom(" ", "\t", ",", ", ", " ,", ";"),
+      (set, delimiter) => {
+        const cells = [
+          formatLabel(set),
+          set.counts,
+          ...formatLongCoordinate(set, DEFAULT_SETTINGS),
+        ];
+        expect(parseLine(cells.join(delimiter)).entry).toEqual({ ...set, note: "" });
+      },
+    ),
   );
 });
