@@ -15,7 +15,7 @@ import type { LabelLayout } from "./label-layout";
 import type { TextShape } from "./shapes";
 import { estimateTextSize, fitFontSize } from "./text-metrics";
 
-export interface LabelContext {
+interface LabelContext {
   readonly camera: Camera;
   readonly layout: LabelLayout;
   readonly fontSize: number;

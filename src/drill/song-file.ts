@@ -73,7 +73,7 @@ export async function readSongFile(file: FileHandle): Promise<SongFileContent | 
   try {
     json = JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch {
-    return { errorMessage: "It is cut off, or it is not JSON text saved as UTF-8." };
+    return { errorMessage: "It is cut off, or it is another kind of file (not UTF-8 JSON)." };
   }
   return parseSongJson(json);
 }

@@ -1,4 +1,4 @@
-import { LONGEST_NOTE, buildSet, buildStorageItems } from "../builders";
+import { LONGEST_NOTE, buildSet, buildSets, buildStorageItems } from "../builders";
 import { measureFieldBoundary, measureFieldPoint } from "./support/field";
 import { expect, test } from "./support/fixtures";
 import { dragElement, flickElement, pinchElement } from "./support/touch";
@@ -97,6 +97,15 @@ test("Go to set selects a set", async ({ app }) => {
   await app.tapButton("Go to set");
   await app.tapButton(/^3 · 8 cts/);
   await expectCurrentLabel(app, "3");
+});
+
+test("Go to set opens at the current set of a long song", async ({ app }) => {
+  await app.openPath("/field", buildStorageItems({ Opener: buildSets(2000) }));
+  await app.getButton("Next").evaluate((button) => {
+    for (let clickCount = 0; clickCount < 900; clickCount++) button.click();
+  });
+  await app.tapButton("Go to set");
+  await expect(app.getButton(/^301 ·/)).toBeInViewport();
 });
 
 test("the last set links to the next song", async ({ app }) => {

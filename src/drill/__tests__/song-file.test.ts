@@ -44,9 +44,9 @@ test("accepts a song with no sets", async () => {
 });
 
 test.each([
-  ["a PDF", "%PDF-1.7", "not JSON text"],
+  ["a PDF", "%PDF-1.7", "another kind of file"],
   ["a truncated file", VALID_FILE.slice(0, -20), "It is cut off"],
-  ["Latin-1 text", Buffer.from(VALID_FILE, "latin1"), "saved as UTF-8"],
+  ["Latin-1 text", Buffer.from(VALID_FILE, "latin1"), "not UTF-8"],
   ["another format", '{"format":"other"}', "something other than a song"],
   ["deep nesting", "[".repeat(100_000) + "]".repeat(100_000), "something other than a song"],
   ["version 2", buildSongFile("Opener", SETS, { version: 2 }), "It is version 2"],

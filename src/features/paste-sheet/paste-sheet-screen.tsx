@@ -1,5 +1,6 @@
 import { LegendList } from "@legendapp/list/react-native";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import { Platform } from "react-native";
 
 import { DiscardDialog } from "@/components/discard-dialog";
 import { SET_ROW_HEIGHT } from "@/components/set-line";
@@ -18,6 +19,11 @@ import { PreviewRow } from "./components/preview-row";
 import { SheetControls } from "./components/sheet-controls";
 import { useSheetPreview } from "./use-sheet-preview";
 import { useSheetText } from "./use-sheet-text";
+
+// Native only, because the list's web version passes unknown props to the DOM.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: "handled" } as const,
+});
 
 export function PasteSheetScreen({ song }: SongProps) {
   const sheet = useSheetText();
@@ -51,11 +57,12 @@ export function PasteSheetScreen({ song }: SongProps) {
       }
     >
       <LegendList
+        style={{ flex: 1 }}
         data={items}
         recycleItems
         keyExtractor={(_, index) => String(index)}
         estimatedItemSize={SET_ROW_HEIGHT}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_PROPS}
         ListHeaderComponent={<SheetControls sheet={sheet} preview={preview} />}
         renderItem={({ item, index, data }) => (
           <PreviewRow item={item} isFirst={index === 0} isLast={index === data.length - 1} />

@@ -21,6 +21,7 @@ interface Props {
 export const SetRows = memo(function SetRows({ songId, sets }: Props) {
   return (
     <LegendList
+      style={{ flex: 1 }}
       data={sets}
       keyExtractor={(set) => set.id}
       renderItem={({ item, index }) => <SetRow set={item} index={index} />}

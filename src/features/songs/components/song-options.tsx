@@ -13,7 +13,7 @@ interface Props {
   onClose(): void;
 }
 
-/** The menu and what it leads to share one dialog: iOS cannot open one while another closes. */
+/** All three pages share one `Modal`, because iOS cannot present one while dismissing another. */
 export function SongOptions({ song, onClose }: Props) {
   const [page, setPage] = useState<"menu" | "rename" | "delete">("menu");
   const titles = { menu: song.title, rename: "Rename song", delete: `Delete “${song.title}”?` };

@@ -18,6 +18,7 @@ export function GoToSet({ onClose }: { onClose(): void }) {
     <Dialog isSheet title="Go to set" onClose={onClose}>
       <View style={{ height }}>
         <LegendList
+          style={{ flex: 1 }}
           data={sets}
           recycleItems
           keyExtractor={(set) => set.id}
