@@ -1,4 +1,4 @@
-import { MIDFIELD_STEPS, REFERENCES, getReferenceY, type HashType } from "@/drill/field";
+import { FIELD_CENTER, REFERENCES, getReferenceY } from "@/drill/field";
 import { getFrontToBack } from "@/drill/position";
 import { getFieldPartName, type FieldSettings } from "@/drill/settings";
 
@@ -6,10 +6,11 @@ import { fitCamera } from "./camera";
 import { buildDotShapes, buildMoveShapes, layoutDots } from "./dots";
 import { buildLineName, buildSideNames, buildYardNumbers, projectLineY } from "./field-labels";
 import { buildFieldShapes } from "./field-shapes";
-import { containsRect, type Size } from "./geometry";
+import { containsRect, type Insets, type Size } from "./geometry";
 import { getMarkerPoints, type Markers } from "./markers";
 import { buildSetLabels, createDotLayout } from "./set-labels";
 import type { Scene } from "./shapes";
+import { estimateTextWidth } from "./text-metrics";
 
 interface CloseUpOptions {
   readonly showHalfway: boolean;
@@ -19,6 +20,7 @@ interface CloseUpOptions {
 }
 
 const MAX_SCALE = 6;
+const MIN_CONTENT_WIDTH = 80;
 const NAME_FONT_SIZE = 11;
 const NUMBER_FONT_SIZE = 12;
 const SET_FONT_SIZE = 12.5;
@@ -34,8 +36,12 @@ export function buildCloseUpScene(
   settings: FieldSettings,
   { showHalfway, isFlipped, badgeSize = { width: 0, height: 0 } }: CloseUpOptions,
 ): Scene {
-  const camera = fitCamera(getFramedPoints(markers, settings.hashType), size, {
-    insets: { top: 22, right: 36 + badgeSize.width, bottom: 28, left: 44 },
+  const { hashType } = settings;
+  const focusPoint = (markers.current ?? markers.previous)?.point ?? FIELD_CENTER;
+  const { fbRef } = getFrontToBack(focusPoint.y, hashType);
+  const referencePoint = { x: focusPoint.x, y: getReferenceY(fbRef, hashType) };
+  const camera = fitCamera([...getMarkerPoints(markers), referencePoint], size, {
+    insets: getInsets(size.width, badgeSize.width, getFieldPartName(fbRef, settings)),
     maxScale: MAX_SCALE,
     isFlipped,
   });
@@ -60,13 +66,13 @@ export function buildCloseUpScene(
 
   const sideNames = buildSideNames(settings, [topRowY], labelContext);
   const lineNames = REFERENCES.flatMap((reference) => {
-    const lineY = projectLineY(reference, settings.hashType, camera);
+    const lineY = projectLineY(reference, hashType, camera);
     if (lineY < topRowY || lineY > bottomRowY) return [];
     return buildLineName(getFieldPartName(reference, settings), lineY, labelContext);
   });
 
   const shapes = [
-    ...buildFieldShapes(scale, settings.hashType),
+    ...buildFieldShapes(scale, hashType),
     ...yardNumbers,
     ...sideNames,
     ...lineNames,
@@ -77,9 +83,14 @@ export function buildCloseUpScene(
   return { camera, shapes };
 }
 
-function getFramedPoints(markers: Partial<Markers>, hashType: HashType) {
-  const focusPoint = (markers.current ?? markers.previous)?.point;
-  if (!focusPoint) return [{ x: MIDFIELD_STEPS, y: getReferenceY("frontHash", hashType) }];
-  const { fbRef } = getFrontToBack(focusPoint.y, hashType);
-  return [...getMarkerPoints(markers), { x: focusPoint.x, y: getReferenceY(fbRef, hashType) }];
+/** Keeps the dots between `lineName` and the badge, unless that leaves under `MIN_CONTENT_WIDTH`. */
+function getInsets(width: number, badgeWidth: number, lineName: string): Insets {
+  const right = 36 + badgeWidth;
+  const nameInset = estimateTextWidth(lineName, NAME_FONT_SIZE) + 20;
+  return {
+    top: 22,
+    right,
+    bottom: 28,
+    left: Math.min(nameInset, width - right - MIN_CONTENT_WIDTH),
+  };
 }

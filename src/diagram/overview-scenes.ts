@@ -1,4 +1,10 @@
-import { FIELD_DEPTH_STEPS, FIELD_WIDTH_STEPS, type HashType, type Point } from "@/drill/field";
+import {
+  FIELD_CENTER,
+  FIELD_DEPTH_STEPS,
+  FIELD_WIDTH_STEPS,
+  type HashType,
+  type Point,
+} from "@/drill/field";
 
 import { FIELD_CORNERS, fitCamera, projectPoint, type Camera } from "./camera";
 import { buildYardNumberRows } from "./field-labels";
@@ -11,8 +17,6 @@ import { createUniformInsets, type Size } from "./geometry";
 import { formatPolyline, type Scene, type Shape } from "./shapes";
 
 export const FIELD_ASPECT_RATIO = FIELD_WIDTH_STEPS / FIELD_DEPTH_STEPS;
-
-const FIELD_CENTER = { x: FIELD_WIDTH_STEPS / 2, y: FIELD_DEPTH_STEPS / 2 };
 
 function fitFullField(size: Size): Camera {
   return fitCamera(FIELD_CORNERS, size, { insets: createUniformInsets(3) });

@@ -6,7 +6,7 @@ export interface Point {
 
 export const FIELD_WIDTH_STEPS = 160;
 export const FIELD_DEPTH_STEPS = 84;
-export const MIDFIELD_STEPS = FIELD_WIDTH_STEPS / 2;
+export const FIELD_CENTER: Point = { x: FIELD_WIDTH_STEPS / 2, y: FIELD_DEPTH_STEPS / 2 };
 export const STEPS_PER_LINE = 8;
 export const YARDS_PER_LINE = 5;
 

@@ -1,7 +1,7 @@
 import type { Coordinate, FrontToBack, SideToSide } from "./coordinate";
 import {
+  FIELD_CENTER,
   FIELD_WIDTH_STEPS,
-  MIDFIELD_STEPS,
   STEPS_PER_LINE,
   YARDS_PER_LINE,
   getReferenceY,
@@ -44,7 +44,7 @@ export function isSamePosition(a: Coordinate, b: Coordinate, hashType: HashType)
 
 /** Measures `x` from the nearest yard line, using the 50 only when on it. Ties go toward the 50. */
 export function getSideToSide(x: number): SideToSide {
-  const side = x <= MIDFIELD_STEPS ? "S1" : "S2";
+  const side = x <= FIELD_CENTER.x ? "S1" : "S2";
   const stepsFromGoal = Math.min(x, FIELD_WIDTH_STEPS - x);
   const lineIndex = Math.min(Math.round(stepsFromGoal / STEPS_PER_LINE), 45 / YARDS_PER_LINE);
   const yardLine = lineIndex * YARDS_PER_LINE;
