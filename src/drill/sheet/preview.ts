@@ -17,6 +17,7 @@ interface LabelRange {
 
 /** A row with no parsable label counts as in range, so that its error is still listed. */
 function isRowInRange(row: SheetRow, { from, to }: LabelRange): boolean {
+  if (!from && !to) return true;
   const label = parseRowLabel(row);
   if (!label) return true;
   if (from && compareLabels(label, from) < 0) return false;
