@@ -30,7 +30,7 @@ export function getPoint(coordinate: Coordinate, hashType: HashType): Point {
 }
 
 export function getDistance(a: Point, b: Point): number {
-  return Math.hypot(b.x - a.x, b.y - a.y);
+  return Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
 }
 
 /** Linear interpolation: `fraction` 0 returns `from`, and 1 returns `to`. */

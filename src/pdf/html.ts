@@ -8,6 +8,8 @@ export type { SafeHtml };
 type HtmlValue = SafeHtml | string | number | false | undefined | readonly HtmlValue[];
 
 function escapeText(text: string): string {
+  // Most values are path data or colors, for which `test` is much cheaper than `replace`.
+  if (!/[&<>"']/.test(text)) return text;
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
