@@ -14,7 +14,7 @@ import { Icon, type IconComponent } from "@/ui/icon";
 import { OverlayButton } from "@/ui/overlay-button";
 import { Text } from "@/ui/text";
 
-const BUTTON_CLASSES = "min-h-12 min-w-11 items-center justify-center rounded-control px-1";
+const BUTTON_CLASSES = "min-h-12 min-w-11.5 items-center justify-center rounded-control px-1";
 
 interface Props {
   readonly song: Song;
