@@ -1,6 +1,8 @@
 import { setTimeout } from "node:timers/promises";
 
 const FRAME_MS = 16;
+/** A pause before release prevents a fling, during which Chromium would suppress the next tap. */
+const RELEASE_DELAY_MS = 150;
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -19,7 +21,9 @@ async function dispatchGesture(page, getTouchPoints, frameCount) {
     await setTimeout(FRAME_MS);
     pendingEvents.push(sendEvent("touchMove", getTouchPoints(frame / frameCount)));
   }
-  await Promise.all([...pendingEvents, sendEvent("touchEnd", [])]);
+  await Promise.all(pendingEvents);
+  await setTimeout(RELEASE_DELAY_MS);
+  await sendEvent("touchEnd", []);
   await cdp.detach();
 }
 
