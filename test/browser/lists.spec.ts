@@ -98,6 +98,17 @@ for (const [path, rowTestId] of [
   });
 }
 
+test("the Song List scrolls to the last of 200 songs", async ({ app, page }) => {
+  const songs = Array.from({ length: 200 }, (_, index) => [`Song ${index + 1}`, []]);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.openPath("/", buildStorageItems(Object.fromEntries(songs)));
+  await app.getByTestId("song-row").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(app.getButton(/^Song 200 /)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
 test("a long Set List shows an edit at the same scroll position", async ({ app, page }) => {
   await app.openPath("/song/song-1", buildStorageItems({ Opener: buildSets(2000) }));
   await app.getByTestId("set-row").first().hover();

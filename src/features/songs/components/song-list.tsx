@@ -29,7 +29,8 @@ export function SongList({ songs, onOpenMenu }: Props) {
       }}
       panGesture={panGesture}
       initialNumToRender={9}
-      windowSize={3}
+      // With a window of 3, the list stops rendering new rows partway through a long book.
+      windowSize={9}
     />
   );
 }
