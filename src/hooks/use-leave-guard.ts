@@ -3,6 +3,7 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useEffect, useState } from "react";
 
 import { navigateBack } from "./navigation";
+import { useBrowserBackHandler } from "./use-browser-back-handler";
 
 /** Blocks navigation away from a form while `isDirty`, until the user confirms. */
 export function useLeaveGuard(isDirty: boolean, fallbackPath: string) {
@@ -10,7 +11,12 @@ export function useLeaveGuard(isDirty: boolean, fallbackPath: string) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isClosing, setIsClosing] = useState(false);
 
-  usePreventRemove(isDirty && !isClosing, ({ data }) => setBlockedAction(data.action));
+  const isGuarded = isDirty && !isClosing;
+  const requestClose = () => navigateBack(fallbackPath);
+
+  usePreventRemove(isGuarded, ({ data }) => setBlockedAction(data.action));
+  // The router handles browser history by resetting its state, which bypasses `usePreventRemove`.
+  useBrowserBackHandler(isGuarded, requestClose);
   // An effect, so that navigation happens after the render that disables the guard.
   useEffect(() => {
     if (isClosing) navigateBack(fallbackPath);
@@ -18,7 +24,7 @@ export function useLeaveGuard(isDirty: boolean, fallbackPath: string) {
 
   return {
     needsConfirmation: blockedAction !== null,
-    requestClose: () => navigateBack(fallbackPath),
+    requestClose,
     forceClose: () => setIsClosing(true),
     cancelClose: () => setBlockedAction(null),
     confirmClose() {

@@ -90,6 +90,9 @@ test.describe("a new set", () => {
   });
 
   test("the browser's Back button asks before discarding changes", async ({ app, page }) => {
+    // Reopened, because the router treats a history entry differently once it has returned to it.
+    await app.tapButton("Close");
+    await app.tapButton("Add set");
     await app.tapRadio("Yard line", "40");
     await page.evaluate(() => history.back());
     await app.tapButton("Cancel");
