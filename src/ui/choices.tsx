@@ -32,7 +32,7 @@ export function SegmentedControl<T>(props: RadioGroupProps<T> & { readonly class
           label={option.label}
           isChecked={option.value === value}
           onPress={() => onChange(option.value)}
-          className="min-h-11 flex-1 p-0.5"
+          className={`min-h-11 min-w-11 p-0.5 ${isCompact ? "flex-1" : "shrink grow"}`}
         >
           <View
             className={`grow justify-center rounded-[10px] px-1 py-0.5 ${option.value === value ? "bg-accent-fill" : ""}`}
