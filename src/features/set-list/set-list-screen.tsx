@@ -18,12 +18,10 @@ import { Screen } from "@/ui/screen";
 
 import { NoSets } from "./components/no-sets";
 import { SetRows } from "./components/set-rows";
-import { useFocusedValue } from "./use-focused-value";
 import { useOpenStepper } from "./use-open-stepper";
 
 export function SetListScreen({ song }: SongProps) {
-  // A hidden list measures new rows as 0 high, which would make it render every row.
-  const sets = useFocusedValue(useSets(song.id));
+  const sets = useSets(song.id);
   const openStepper = useOpenStepper(song.id);
   const { shareSong, shareError } = useShareSong(song);
   const isEmpty = sets.length === 0;

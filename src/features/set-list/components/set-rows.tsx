@@ -1,9 +1,6 @@
-import { LegendList } from "@legendapp/list/react-native";
-import { memo } from "react";
-import { View, useWindowDimensions } from "react-native";
+import { FlatList, View, useWindowDimensions } from "react-native";
 
 import { RouteDiagram } from "@/components/route-diagram";
-import { SET_ROW_HEIGHT } from "@/components/set-line";
 import { formatSongSummary } from "@/drill/format";
 import type { DrillSet } from "@/drill/set";
 import { useHasSetsReadError, useSettings } from "@/state/use-store";
@@ -11,30 +8,26 @@ import { Text } from "@/ui/text";
 
 import { SetRow } from "./set-row";
 
-const ESTIMATED_HEADER_HEIGHT = 220;
-
 interface Props {
   readonly songId: string;
   readonly sets: readonly DrillSet[];
 }
 
-export const SetRows = memo(function SetRows({ songId, sets }: Props) {
+// Not `LegendList`: when another screen hides it, it measures rows as 0 high and loops rendering.
+export function SetRows({ songId, sets }: Props) {
   return (
-    <LegendList
-      style={{ flex: 1 }}
+    <FlatList
       data={sets}
       keyExtractor={(set) => set.id}
       renderItem={({ item, index }) => <SetRow set={item} index={index} />}
-      estimatedItemSize={SET_ROW_HEIGHT}
-      estimatedHeaderSize={ESTIMATED_HEADER_HEIGHT}
-      // A recycled row would keep the swipe state of its previous set.
-      recycleItems={false}
+      initialNumToRender={14}
+      windowSize={9}
       ListHeaderComponent={<RouteHeader songId={songId} sets={sets} />}
       // Padding that lets the last row scroll above the Undo toast.
       ListFooterComponent={<View className="h-16" />}
     />
   );
-});
+}
 
 function RouteHeader({ songId, sets }: Props) {
   const { hashType } = useSettings();
