@@ -11,9 +11,10 @@ import { EmptyState } from "@/ui/empty-state";
 const illustration = <RouteDiagram sets={[]} />;
 
 export function NoSets({ songId }: { readonly songId: string }) {
+  const hasReadError = useHasSetsReadError(songId);
   return (
     <ScrollView contentContainerClassName="grow p-4">
-      {useHasSetsReadError(songId) ? (
+      {hasReadError ? (
         <EmptyState
           illustration={illustration}
           title="These sets couldn't be read."

@@ -31,6 +31,7 @@ export function SetRows({ songId, sets }: Props) {
 
 function RouteHeader({ songId, sets }: Props) {
   const { hashType } = useSettings();
+  const hasReadError = useHasSetsReadError(songId);
   const maxWidth = useWindowDimensions().height * 0.66;
   return (
     <View className="border-b border-border px-3.5 pb-2">
@@ -38,7 +39,7 @@ function RouteHeader({ songId, sets }: Props) {
         <RouteDiagram sets={sets} />
         <Text variant="small" color="muted" className="px-0.5">
           {formatSongSummary(sets, hashType)}
-          {useHasSetsReadError(songId) && (
+          {hasReadError && (
             <Text variant="span" color="danger">
               {" · Some sets couldn't be read"}
             </Text>

@@ -4,7 +4,7 @@ import type { Song } from "@/drill/song";
 import { renameSong } from "@/state/edits";
 import { Dialog } from "@/ui/dialog";
 
-import { DeleteConfirmation } from "./delete-question";
+import { DeleteConfirmation } from "./delete-confirmation";
 import { SongMenu } from "./song-menu";
 import { TitleForm } from "./title-form";
 

@@ -14,10 +14,11 @@ interface Props {
 }
 
 export function DeleteConfirmation({ songId, onClose }: Props) {
+  const hasReadError = useHasSetsReadError(songId);
   const setCountText = formatQuantity(useSets(songId).length, "set");
   // Captured on mount, because after a failed write the song is no longer in memory.
   const [setsDescription] = useState(
-    useHasSetsReadError(songId) ? "sets, including those that couldn't be read" : setCountText,
+    hasReadError ? "sets, including those that couldn't be read" : setCountText,
   );
   const { saveEdit, saveError } = useSave();
   return (
